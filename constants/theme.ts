@@ -1,0 +1,26 @@
+export const theme = {
+	colour: {
+		page: "#020617",
+		card: "#0f172b",
+		sheet: "#1d293d",
+		divider: "#1e293b",
+		chosen: "#334155",
+		outline: "#64748b",
+		text: "#ffffff",
+		quiet: "#a1a1a1",
+		hint: "#94a3b8",
+		action: "#155dfc",
+		actionDown: "#1447e6",
+		danger: "#c10007",
+		success: "#15803d",
+		error: "#f87171",
+		warning: "#fbbf24",
+		accent: "#60a5fa",
+		veil: "rgba(0, 0, 0, 0.6)",
+	},
+	space: { xs: 4, s: 8, m: 16, l: 24, xl: 32 },
+	radius: 24,
+	/** The smallest side of anything that can be tapped. */
+	touch: 44,
+	font: { regular: "Inter_400Regular", bold: "Inter_700Bold" },
+} as const;
