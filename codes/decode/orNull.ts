@@ -1,0 +1,8 @@
+/** zxing throws for "nothing here". */
+export function orNull<T>(read: () => T): T | null {
+	try {
+		return read();
+	} catch {
+		return null;
+	}
+}

@@ -1,0 +1,3 @@
+import type { ScanPages } from "./shapes";
+
+export const scanPages: ScanPages = null;

@@ -1,0 +1,29 @@
+/** Reads a picture without the platform's decoder. Import it only after `startSkia`. */
+import { decodeImage } from "@/codes/decode";
+import type { Sighting } from "@/codes/sighting";
+import type { Picture } from "@/types";
+import { files } from "./files";
+import { greyImage } from "./raster";
+
+/** Cheapest first: most codes read at this size, and large photographs read better. */
+const QUICK_SIDE = 800;
+
+export async function decodePicture({
+	uri,
+	width,
+	height,
+}: Picture): Promise<Sighting | null> {
+	const bytes = await files.read(uri);
+	const side = Math.max(width, height);
+	// Small pictures get a second try at twice the size, for modules a pixel wide.
+	const scales = side > QUICK_SIDE ? [QUICK_SIDE / side, 1] : [1, 2];
+	for (const turned of [false, true]) {
+		for (const scale of scales) {
+			const sighting = decodeImage(greyImage(bytes, scale, turned));
+			if (sighting) return sighting;
+			// Lets the screen draw between tries.
+			await new Promise((resolve) => setTimeout(resolve));
+		}
+	}
+	return null;
+}
