@@ -1,10 +1,9 @@
-// Tree shaking drops the hundred bwip-js encoders that the app never calls. It is
-// switched on here so that Gradle and Xcode builds get it as `expo export` does.
-process.env.EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH ??= "1";
-process.env.EXPO_UNSTABLE_TREE_SHAKING ??= "1";
-
 const { getDefaultConfig } = require("expo/metro-config");
+const { dependencies } = require("./package.json");
 
 const config = getDefaultConfig(__dirname);
+config.transformer.babelTransformerPath = require.resolve("./config/shake");
+// The shaken file holds bwip-js's code, so an upgrade must not meet a cached copy.
+config.cacheVersion = `bwip-js ${dependencies["bwip-js"]}`;
 
 module.exports = config;

@@ -1,24 +1,9 @@
-import {
-	azteccode,
-	code39,
-	code93,
-	code128,
-	type DrawingContext,
-	datamatrix,
-	drawingSVG,
-	ean8,
-	ean13,
-	interleaved2of5,
-	pdf417,
-	type RenderOptions,
-	rationalizedCodabar,
-	upca,
-	upce,
-} from "bwip-js/generic";
+import type { DrawingContext, RenderOptions } from "bwip-js/generic";
 import type { Figure } from "@/codes/figure";
 import type { Format } from "@/codes/formats";
 import { symbologies } from "@/codes/symbologies";
 import { isAscii } from "@/utils/text";
+import * as bwip from "./bwip";
 
 type BarcodeFormat = Exclude<Format, "QR">;
 type Encoder = (
@@ -26,20 +11,19 @@ type Encoder = (
 	drawing: DrawingContext<string>,
 ) => string;
 
-// Named one by one, so that the bundler can drop the rest.
 const encoders: Record<BarcodeFormat, Encoder> = {
-	DATA_MATRIX: datamatrix,
-	AZTEC: azteccode,
-	PDF_417: pdf417,
-	CODE_128: code128,
-	CODE_39: code39,
-	CODE_93: code93,
-	CODABAR: rationalizedCodabar,
-	EAN_13: ean13,
-	EAN_8: ean8,
-	UPC_A: upca,
-	UPC_E: upce,
-	ITF: interleaved2of5,
+	DATA_MATRIX: bwip.datamatrix,
+	AZTEC: bwip.azteccode,
+	PDF_417: bwip.pdf417,
+	CODE_128: bwip.code128,
+	CODE_39: bwip.code39,
+	CODE_93: bwip.code93,
+	CODABAR: bwip.rationalizedCodabar,
+	EAN_13: bwip.ean13,
+	EAN_8: bwip.ean8,
+	UPC_A: bwip.upca,
+	UPC_E: bwip.upce,
+	ITF: bwip.interleaved2of5,
 };
 
 /** bwip-js units a bar module. Its lettering snaps to whole units, so 1 is too coarse. */
@@ -60,7 +44,7 @@ function drawMatrix(format: BarcodeFormat, value: string): Figure {
 	encoders[format](
 		{ bcid: format, scale: 1, ...content },
 		{
-			...drawingSVG(),
+			...bwip.drawingSVG(),
 			init(width, height) {
 				figure.width = place(width) + margin;
 				figure.height = place(height) + margin;
@@ -78,7 +62,7 @@ function drawLinear(format: BarcodeFormat, value: string): Figure {
 	const { quiet, options } = symbologies[format];
 	const bars: { x: number; width: number; top: number; bottom: number }[] = [];
 	const whole = { width: 0, height: 0 };
-	const lettering = drawingSVG();
+	const lettering = bwip.drawingSVG();
 	// Millimetres at 72 modules an inch: long codes stay about a sixth as tall as wide.
 	const height = Math.max(22, value.length * 0.8);
 	const svg = encoders[format](
