@@ -5,3 +5,15 @@ declare module "react-native-qrcode-svg/src/genMatrix" {
 		level: "L" | "M" | "Q" | "H",
 	): number[][];
 }
+
+declare module "reanimated-color-picker/lib/src/ColorPicker" {
+	export { default } from "reanimated-color-picker";
+}
+
+declare module "reanimated-color-picker/lib/src/components/Panels/Panel1" {
+	export { Panel1 } from "reanimated-color-picker";
+}
+
+declare module "reanimated-color-picker/lib/src/components/Sliders/Hue/HueSlider" {
+	export { HueSlider } from "reanimated-color-picker";
+}

@@ -24,7 +24,7 @@ export const fr: Texts = {
 		noMatch: "Aucun résultat",
 		rawValue: "Valeur brute",
 		delete: "Supprimer",
-		deleteTitle: "Supprimer pour de bon ?",
+		deleteTitle: "Supprimer ?",
 		deleteBody: "« {{name}} » disparaîtra de cet appareil.",
 		discard: "Quitter",
 		discardTitle: "Quitter sans enregistrer ?",
@@ -202,7 +202,7 @@ export const fr: Texts = {
 	},
 	code: {
 		sharePng: "Partager en PNG",
-		shareSvg: "Partager en SVG, pour imprimer",
+		shareSvg: "Partager en SVG (impression)",
 		savePhoto: "Enregistrer dans Photos",
 		copyContent: "Copier le contenu",
 		pixels: "{{width}} × {{height}} px",

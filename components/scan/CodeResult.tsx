@@ -50,7 +50,7 @@ export function CodeResult({ scan, fresh, onClose }: Props): ReactElement {
 			<View style={styles.head}>
 				<View style={styles.titles}>
 					<Words
-						kind="title"
+						kind={name.length > 28 ? "strong" : "title"}
 						role="heading"
 						numberOfLines={offer?.kind === "openLink" ? undefined : 3}
 					>

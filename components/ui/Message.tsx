@@ -63,7 +63,7 @@ const styles = StyleSheet.create(({ colour, space, radius, font }) => ({
 		flexDirection: "row",
 		alignItems: "center",
 		gap: space.s,
-		paddingTop: space.xs,
+		paddingTop: space.xs + 2,
 	},
 	text: { flex: 1 },
 	fix: {
