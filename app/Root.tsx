@@ -44,8 +44,10 @@ export function Root(): ReactElement | null {
 				<KeyboardProvider>
 					<StatusBar style="light" />
 					<PngStage />
-					{/* `inert` is the web's: it keeps the keyboard out from behind the sheet. */}
+					{/* Flattened, it would remount the native screens at each change. `inert` keeps
+					    a browser's keyboard out from behind the sheet. */}
 					<View
+						collapsable={false}
 						aria-hidden={covered}
 						{...{ inert: covered }}
 						style={styles.screens}

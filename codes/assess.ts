@@ -83,7 +83,8 @@ export function assess(draft: Draft): Assessment {
 	const isBlank = broken.length > 0 || typed.every(({ text }) => text === "");
 	const text = isBlank ? "" : content.write(fields);
 	const bytes = utf8Length(text);
-	if (byteLimit) result.usage = { bytes, limit: byteLimit(ecLevel) };
+	const candidate = { text, bytes, ecLevel };
+	if (byteLimit) result.usage = { bytes, limit: byteLimit(candidate) };
 	if (text === "") return result;
 
 	// With one field, what a format has to say is about that field.
@@ -92,7 +93,7 @@ export function assess(draft: Draft): Assessment {
 	const verdicts = new Map<Format, Verdict>();
 	for (const other of formatsOf(type)) {
 		const { rule, label } = symbologies[other];
-		const verdict = rule({ text, bytes, ecLevel }, label);
+		const verdict = rule(candidate, label);
 		verdicts.set(other, verdict);
 		if (verdict.problem) result.misfits[other] = { ...verdict.problem, field };
 	}

@@ -1,4 +1,4 @@
-import type { EcLevel, Format } from "./formats";
+import type { Format } from "./formats";
 import {
 	codabarRule,
 	code39Rule,
@@ -8,7 +8,7 @@ import {
 } from "./rules/linear";
 import { QR_BYTES, qrRule, withinBytes } from "./rules/matrix";
 import { ean13Rule, gs1Rule, upcERule } from "./rules/retail";
-import type { Rule } from "./rules/verdict";
+import type { Candidate, Rule } from "./rules/verdict";
 
 type CameraName =
 	| "qr"
@@ -33,14 +33,23 @@ export type Symbology = {
 	quiet: readonly [number, number];
 	/** Options for bwip-js, beside the text. */
 	options?: Record<string, boolean | number>;
-	byteLimit?: (level: EcLevel) => number;
+	byteLimit?: (candidate: Candidate) => number;
 	rule: Rule;
 };
 
-const holding = (bytes: number): Pick<Symbology, "byteLimit" | "rule"> => ({
-	byteLimit: () => bytes,
-	rule: withinBytes(bytes),
-});
+/** Text beyond ASCII also needs room for its ECI mark. */
+function holding(
+	ascii: number,
+	other = ascii,
+): Pick<Symbology, "byteLimit" | "rule"> {
+	const byteLimit = ({ text, bytes }: Candidate): number =>
+		bytes === text.length ? ascii : other;
+	return {
+		byteLimit,
+		rule: (candidate, label) =>
+			withinBytes(byteLimit(candidate))(candidate, label),
+	};
+}
 
 // Numeric aliases are ML Kit's, from Android's gallery. Dotted ones are AVFoundation's.
 // Byte limits are the most that reads back whatever the content.
@@ -51,7 +60,7 @@ export const symbologies: Record<Format, Symbology> = {
 		camera: "qr",
 		aliases: [256, "org.iso.QRCode"],
 		quiet: [4, 4],
-		byteLimit: (level) => QR_BYTES[level],
+		byteLimit: ({ ecLevel }) => QR_BYTES[ecLevel],
 		rule: qrRule,
 	},
 	DATA_MATRIX: {
@@ -60,7 +69,7 @@ export const symbologies: Record<Format, Symbology> = {
 		camera: "datamatrix",
 		aliases: [16],
 		quiet: [2, 2],
-		...holding(1555),
+		...holding(1555, 1550),
 	},
 	AZTEC: {
 		label: "Aztec",

@@ -3,10 +3,13 @@ import { system } from "./system";
 
 export { CameraView } from "expo-camera";
 
-/** Asks for the camera only if `mayAsk`, and only where the user has not yet refused. */
+let hasAsked = false;
+
+/** Asks at most once a launch. Android's "Only this time" comes back as denied, but askable. */
 export async function cameraAllowed(mayAsk: boolean): Promise<boolean> {
 	await system.prepareDecoder();
-	const { granted, status } = await Camera.getCameraPermissionsAsync();
-	if (granted || !mayAsk || status !== "undetermined") return granted;
+	const { granted, canAskAgain } = await Camera.getCameraPermissionsAsync();
+	if (granted || !mayAsk || !canAskAgain || hasAsked) return granted;
+	hasAsked = true;
 	return (await Camera.requestCameraPermissionsAsync()).granted;
 }

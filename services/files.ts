@@ -1,5 +1,5 @@
 import { Directory, File, Paths } from "expo-file-system";
-import { bestEffort } from "@/utils/failure";
+import { bestEffort, Failure } from "@/utils/failure";
 import { newId } from "./device";
 import { fileIn, folders } from "./folders";
 import type { Files } from "./shapes";
@@ -12,6 +12,8 @@ const LIBRARY_CACHES = [
 	"Print",
 	"mlkit_docscan_ui_client",
 ];
+
+const SPARE_BYTES = 64 * 1024;
 
 function removeIfThere(entry: File | Directory): void {
 	if (entry.exists) entry.delete();
@@ -29,8 +31,15 @@ export const files: Files = {
 	async temporary(kind, produce) {
 		const file = fileIn(folders.scratch(), `${newId()}.${kind}`);
 		try {
-			file.create();
-			await produce((chunk) => file.write(chunk, { append: true }));
+			let size = 0;
+			await produce((chunk) => {
+				// On a full disk an append crashes iOS, and Android writes only a part.
+				if (Paths.availableDiskSpace < chunk.length + SPARE_BYTES)
+					throw new Failure("storage");
+				file.write(chunk, { append: size > 0 });
+				size += chunk.length;
+			});
+			if (file.size !== size) throw new Failure("storage");
 			return file.uri;
 		} catch (error) {
 			await files.discard(file.uri);

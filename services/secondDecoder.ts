@@ -15,8 +15,11 @@ export async function decodePicture({
 }: Picture): Promise<Sighting | null> {
 	const bytes = await files.read(uri);
 	const side = Math.max(width, height);
-	// Small pictures get a second try at twice the size, for modules a pixel wide.
-	const scales = side > QUICK_SIDE ? [QUICK_SIDE / side, 1] : [1, 2];
+	// Small pictures are also tried enlarged, for modules a pixel wide.
+	const scales =
+		side > QUICK_SIDE
+			? [QUICK_SIDE / side, 1]
+			: [1, 2, 3, 4].filter((scale) => scale < 3 || scale * side <= QUICK_SIDE);
 	for (const turned of [false, true]) {
 		for (const scale of scales) {
 			const sighting = decodeImage(greyImage(bytes, scale, turned));

@@ -175,6 +175,18 @@ describe("what Save stores", () => {
 		).toBe("Home");
 	});
 
+	test("nor is one in a link, or behind a stray space", () => {
+		expect(
+			saved(
+				draftWith("url", { url: "https://admin:hunter22@nas.example.com/" }),
+			).label,
+		).toBe("https://nas.example.com/");
+		expect(
+			saved(draftWith("text", { text: " WIFI:S:Home;T:WPA;P:secret99;;" }))
+				.label,
+		).toBe("Home");
+	});
+
 	test("Edit gets back the form that was saved", () => {
 		const options = {
 			fgColor: "#123456",

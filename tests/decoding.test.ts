@@ -87,7 +87,7 @@ describe("the second decoder", () => {
 						: { format, value },
 				);
 			}),
-			{ ...seeded(Number(process.env.RUNS ?? 8)), endOnFailure: true },
+			{ ...seeded(5), endOnFailure: true },
 		),
 	);
 

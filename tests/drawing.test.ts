@@ -36,7 +36,7 @@ test.each(FORMATS)("%s scans as what was typed", (format) =>
 
 describe("the longest content", () => {
 	test.each(EC_LEVELS)("QR at level %s", async (ecLevel) => {
-		const text = sample(ASCII, symbologies.QR.byteLimit(ecLevel));
+		const text = sample(ASCII, { L: 2953, M: 2331, Q: 1663, H: 1273 }[ecLevel]);
 		await expectToScan(
 			draftWith("text", { text }, "QR", { ecLevel, size: 256 }),
 		);
@@ -46,29 +46,28 @@ describe("the longest content", () => {
 		).toBeNull();
 	});
 
-	test.each(["DATA_MATRIX", "AZTEC", "PDF_417"])(
-		"%s, in ASCII and beyond",
-		async (format) => {
-			const limit = symbologies[format].byteLimit();
-			const padded = (text) =>
-				text + "~".repeat(limit - Buffer.byteLength(text));
-			const mixed = fc.sample(
-				textOf(["aé", "Z€", "1😀"], (limit / 5) | 0, (limit / 5) | 0),
-				seeded(1),
-			)[0];
-			for (const text of [
-				sample(ASCII, limit),
-				padded(sample("éжß", limit >> 1)),
-				padded(mixed),
-			]) {
-				await expectToScan(draftWith("text", { text }, format, { size: 256 }));
-			}
-			expect(
-				assess(draftWith("text", { text: "x".repeat(limit + 1) }, format))
-					.problems[0].key,
-			).toBe("tooManyBytes");
-		},
-	);
+	test.each([
+		["DATA_MATRIX", 1555, 1550],
+		["AZTEC", 1800, 1800],
+		["PDF_417", 1000, 1000],
+	])("%s, in ASCII and beyond", async (format, asciiLimit, limit) => {
+		const padded = (text) => text + "~".repeat(limit - Buffer.byteLength(text));
+		const mixed = fc.sample(
+			textOf(["aé", "Z€", "1😀"], (limit / 5) | 0, (limit / 5) | 0),
+			seeded(1),
+		)[0];
+		for (const text of [
+			sample(ASCII, asciiLimit),
+			padded(sample("éжß", limit >> 1)),
+			padded(mixed),
+		]) {
+			await expectToScan(draftWith("text", { text }, format, { size: 256 }));
+		}
+		expect(
+			assess(draftWith("text", { text: "x".repeat(asciiLimit + 1) }, format))
+				.problems[0].key,
+		).toBe("tooManyBytes");
+	});
 
 	test.each([
 		["CODE_128", ASCII],

@@ -71,13 +71,18 @@ export function CreateTab({
 	} | null>(null);
 	const endEdit = useLatest(() => setEdit(null));
 	const editId = route.params?.editId;
+	const mayBegin = useLatest(async () => !edit || confirmDiscard());
 
 	useEffect(() => {
 		const code = editId && codes.all().find(({ id }) => id === editId);
 		if (!code) return;
-		setEdit((before) => ({ code, turn: (before?.turn ?? 0) + 1 }));
 		navigation.setParams({ editId: undefined });
-	}, [editId, navigation]);
+		// An edit that is still open has unsaved changes.
+		mayBegin().then(
+			(yes) =>
+				yes && setEdit((before) => ({ code, turn: (before?.turn ?? 0) + 1 })),
+		);
+	}, [editId, navigation, mayBegin]);
 
 	function save(details: CodeDetails): void {
 		const id = saveCode(details);

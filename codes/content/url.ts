@@ -44,7 +44,8 @@ export const url: Content<{ url: string }> = {
 	schema: z.object({ url: checked(checkLink) }),
 	write: (fields) => completeLink(fields.url),
 	read: (raw) => (parseWebLink(raw.trim()) ? { url: raw.trim() } : null),
-	title: (fields) => fields.url,
+	// Without `user:password@`, which is a secret, or a host in disguise.
+	title: (fields) => fields.url.replace(/^(https?:\/\/)[^/\\?#]*@/i, "$1"),
 	lines: (fields) => [
 		{ label: "host", text: parseWebLink(fields.url)?.host ?? "" },
 		{ label: "url", text: fields.url },

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { Announced } from "@/components/ui/Announced";
 import { Button } from "@/components/ui/Button";
 import { ButtonBar } from "@/components/ui/ButtonBar";
 import { Message } from "@/components/ui/Message";
@@ -55,12 +56,12 @@ export function PageAdjuster({
 				onMove={move}
 			/>
 			<View style={styles.controls}>
-				<View aria-live="polite" style={styles.message}>
+				<Announced style={styles.message}>
 					<Message
 						kind={crossed ? "problem" : "note"}
 						text={t(crossed ? "capture.crossed" : "capture.dragCorners")}
 					/>
-				</View>
+				</Announced>
 				<Pills
 					id="filter"
 					label={t("capture.filter")}

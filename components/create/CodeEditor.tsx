@@ -8,6 +8,7 @@ import { drawFigure } from "@/codes/draw";
 import type { Notice } from "@/codes/notice";
 import { ContentFields } from "@/components/ContentFields";
 import { noticeMessage } from "@/components/noticeMessage";
+import { Announced } from "@/components/ui/Announced";
 import { Message, type MessageProps } from "@/components/ui/Message";
 import { Scroller } from "@/components/ui/Scroller";
 import { sharePng } from "@/hooks/codeExport";
@@ -146,14 +147,14 @@ export function CodeEditor({ form, onSave, onCancel }: Props): ReactElement {
 						actions={actions}
 					/>
 					{/* Outside the options, so that closing them hides no warning. */}
-					<View aria-live="polite" style={styles.warnings}>
+					<Announced style={styles.warnings}>
 						{colourWarnings.map((warning) => (
 							<Message
 								key={warning.key}
 								{...noticeMessage("warning", warning, actions.applyFix)}
 							/>
 						))}
-					</View>
+					</Announced>
 				</View>
 			</Scroller>
 			<SaveBar

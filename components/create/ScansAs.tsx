@@ -1,6 +1,6 @@
 import { memo, type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, View } from "react-native";
+import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { linesOf, readContent } from "@/codes/content";
 import { CodeContents } from "@/components/CodeContents";
@@ -62,10 +62,7 @@ export const ScansAs = memo(function ScansAs({
 				<Tap
 					testID="show-raw"
 					aria-label={t("common.rawValue")}
-					onPress={() => {
-						Keyboard.dismiss();
-						setOpen(true);
-					}}
+					onPress={() => setOpen(true)}
 					style={styles.tool}
 				>
 					<Words

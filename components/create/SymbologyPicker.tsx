@@ -7,6 +7,7 @@ import type { Format } from "@/codes/formats";
 import { symbologies } from "@/codes/symbologies";
 import { ROOM_FOR_FIX } from "@/components/ContentFields";
 import { noticeMessage } from "@/components/noticeMessage";
+import { Announced } from "@/components/ui/Announced";
 import { Message, type MessageProps } from "@/components/ui/Message";
 import { Pill } from "@/components/ui/Pills";
 import { Words } from "@/components/ui/Words";
@@ -70,12 +71,12 @@ export function SymbologyPicker({
 				))}
 			</View>
 			<View style={styles.room}>
-				<View aria-live="polite">
+				<Announced>
 					<Message
 						{...(shown ?? { kind: "note", text: t(`format.${chosen}`) })}
 						calm={false}
 					/>
-				</View>
+				</Announced>
 				{!shown && footnote}
 			</View>
 		</View>

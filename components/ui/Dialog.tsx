@@ -1,6 +1,6 @@
 import * as AlertDialog from "@rn-primitives/alert-dialog";
-import type { ReactElement, ReactNode } from "react";
-import { ScrollView, View } from "react-native";
+import { type ReactElement, type ReactNode, useEffect } from "react";
+import { Keyboard, ScrollView, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Button } from "./Button";
 import { Words } from "./Words";
@@ -32,6 +32,8 @@ export function Dialog({
 	children,
 	onCancel,
 }: Props): ReactElement {
+	// The keyboard would cover the panel, and some keyboards have no key that closes them.
+	useEffect(() => Keyboard.dismiss(), []);
 	return (
 		<AlertDialog.Root open onOpenChange={onCancel}>
 			<AlertDialog.Portal>

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import type { IconName } from "@/constants/icons";
 import { theme } from "@/constants/theme";
+import { Announced } from "./Announced";
 import { Icon } from "./Icon";
 import { Words } from "./Words";
 
@@ -16,7 +16,7 @@ type Props = {
 /** Stands where content would be, and says what to do next. */
 export function Empty({ icon, title, body, children }: Props): ReactElement {
 	return (
-		<View aria-live="polite" style={styles.centre}>
+		<Announced style={styles.centre}>
 			<Icon name={icon} size={40} colour={theme.colour.hint} />
 			<Words kind="strong" style={styles.words}>
 				{title}
@@ -27,7 +27,7 @@ export function Empty({ icon, title, body, children }: Props): ReactElement {
 				</Words>
 			)}
 			{children}
-		</View>
+		</Announced>
 	);
 }
 

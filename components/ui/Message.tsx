@@ -21,7 +21,7 @@ const TONES: Record<MessageProps["kind"], Tone> = {
 /** Long enough that a count changing with each keystroke is read out once. */
 const ANNOUNCE_AFTER_MS = 700;
 
-/** Put it inside an `aria-live` view, which is what Android and browsers read out. */
+/** Put it inside `Announced`. iOS has no live regions, so there it speaks for itself. */
 export function Message({ kind, text, calm, fix }: MessageProps): ReactElement {
 	useEffect(() => {
 		if (Platform.OS !== "ios" || kind === "note") return;

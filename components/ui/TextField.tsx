@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native-unistyles";
 import type { InputKind } from "@/codes/content/shape";
 import { MAX_FIELD_LENGTH } from "@/constants/limits";
 import { theme } from "@/constants/theme";
+import { Announced } from "./Announced";
 import { IconButton } from "./IconButton";
 import { Message, type MessageProps } from "./Message";
 import { Words } from "./Words";
@@ -136,7 +137,7 @@ export function TextField({
 				{trailing}
 			</View>
 			<View style={styles.room(room)}>
-				<View aria-live="polite">{shown && <Message {...shown} />}</View>
+				<Announced>{shown && <Message {...shown} />}</Announced>
 				{(!shown || shown.kind === "note") && footnote}
 			</View>
 		</View>

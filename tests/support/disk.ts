@@ -58,8 +58,8 @@ class File extends Entry {
 			throw new Error("Destination already exists");
 		disk.files.set(this.uri, bytes);
 	}
-	create() {
-		this.put(Buffer.alloc(0));
+	get size() {
+		return disk.files.get(this.uri)?.length ?? 0;
 	}
 	write(bytes, { append } = {}) {
 		this.put(
@@ -113,6 +113,7 @@ export const fileSystem = {
 	File,
 	Directory,
 	Paths: {
+		availableDiskSpace: 1e9,
 		document: new Directory("file:///documents"),
 		cache: new Directory("file:///cache"),
 	},

@@ -14,6 +14,8 @@ const decodeImage = (uri) => {
 	return image;
 };
 
+export const takePicture = jest.fn();
+
 export const camera = {
 	Camera: {
 		getCameraPermissionsAsync: jest.fn(async () => ({
@@ -30,9 +32,8 @@ export const camera = {
 		if (ios) return [];
 		throw coded("ERR_MLKIT_UNAVAILABLE");
 	}),
-	takePicture: jest.fn(),
 	CameraView: class extends Component {
-		takePictureAsync = camera.takePicture;
+		takePictureAsync = takePicture;
 		componentDidMount() {
 			this.props.onCameraReady?.();
 		}

@@ -9,7 +9,7 @@ import {
 
 const wasm = readFileSync(require.resolve("zxing-wasm/full/zxing_full.wasm"));
 
-let started;
+let started = null;
 
 /** zxing-wasm starts only with a TextDecoder that knows UTF-16, which the phone's does not. */
 function start() {
