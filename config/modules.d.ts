@@ -6,14 +6,14 @@ declare module "react-native-qrcode-svg/src/genMatrix" {
 	): number[][];
 }
 
-declare module "reanimated-color-picker/lib/src/ColorPicker" {
+declare module "reanimated-color-picker/lib/module/ColorPicker" {
 	export { default } from "reanimated-color-picker";
 }
 
-declare module "reanimated-color-picker/lib/src/components/Panels/Panel1" {
+declare module "reanimated-color-picker/lib/module/components/Panels/Panel1" {
 	export { Panel1 } from "reanimated-color-picker";
 }
 
-declare module "reanimated-color-picker/lib/src/components/Sliders/Hue/HueSlider" {
+declare module "reanimated-color-picker/lib/module/components/Sliders/Hue/HueSlider" {
 	export { HueSlider } from "reanimated-color-picker";
 }

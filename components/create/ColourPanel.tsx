@@ -2,9 +2,9 @@ import { type ReactElement, useEffect, useRef } from "react";
 import { View } from "react-native";
 import type { ColorPickerRef } from "reanimated-color-picker";
 // By path: the package's index adds 0.6 MB of other panels and their images.
-import ColorPicker from "reanimated-color-picker/lib/src/ColorPicker";
-import { Panel1 } from "reanimated-color-picker/lib/src/components/Panels/Panel1";
-import { HueSlider } from "reanimated-color-picker/lib/src/components/Sliders/Hue/HueSlider";
+import ColorPicker from "reanimated-color-picker/lib/module/ColorPicker";
+import { Panel1 } from "reanimated-color-picker/lib/module/components/Panels/Panel1";
+import { HueSlider } from "reanimated-color-picker/lib/module/components/Sliders/Hue/HueSlider";
 import { theme } from "@/constants/theme";
 
 type Props = { colour: string; onChange(colour: string): void };
