@@ -2,6 +2,7 @@ import { existsSync, readFileSync } from "node:fs";
 import path from "node:path";
 import cases from "../tests/cases/scan.json";
 import version1 from "../tests/fixtures/version-1.json";
+import { foreignCode } from "../tests/support/zxing";
 import { expect, scanRecord, test } from "./support/app";
 
 for (const { id, format, raw, expect: wanted } of cases) {
@@ -74,7 +75,7 @@ test("a link opens only on a tap, as the settings say, and not offline", async (
 		"setting-autoOpenLinks",
 		"tab-scan",
 	);
-	await app.scan("https://example.com/a");
+	await app.pick("gallery", await foreignCode("https://example.com/a", "QR"));
 	await app.tap("cancel");
 	expect(await opened()).toEqual([]);
 	await app.tap("open-link", "close");

@@ -98,5 +98,5 @@ const styles = StyleSheet.create(({ space }) => ({
 		paddingHorizontal: space.l,
 		paddingBottom: space.s,
 	},
-	message: { minHeight: 40 },
+	message: { minHeight: 42 },
 }));

@@ -61,7 +61,7 @@ export function TextField({
 	input,
 	limit = MAX_FIELD_LENGTH,
 	message,
-	room = 40,
+	room = 42,
 	height = 96,
 	leading,
 	trailing,
