@@ -22,4 +22,9 @@ i18next.use(initReactI18next).init({
 	initAsync: false,
 	interpolation: { escapeValue: false },
 });
+// i18next's own makes a new formatter for every new set of values, so on every keystroke.
+const numbers = new Intl.NumberFormat(language);
+i18next.services.formatter?.add("number", (value: number) =>
+	numbers.format(value),
+);
 system.setLanguage(language);

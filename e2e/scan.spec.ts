@@ -104,6 +104,11 @@ test("history is searched, starred, copied and cleared", async ({ app }) => {
 	await app.seed({ scans }, "history");
 	await expect(app.id("row").first()).toContainText("Item 10000");
 	expect(await app.id("row").count()).toBeLessThan(40);
+	// Clearing a search and acting at once must not catch the list between two sets of rows.
+	await app.id("search").fill("999");
+	await expect(app.id("row").first()).toContainText("Item 9999");
+	await app.id("search").fill("");
+	await app.tap("select", "select-done");
 	await app.id("search").fill("ITEM 7777");
 	await expect(app.id("row")).toHaveCount(1);
 	await app.tap("row", "favourite", "close", "favourites");

@@ -19,9 +19,9 @@ export async function canvasFile(
 	context.fillRect(0, 0, width, height);
 	context.imageSmoothingQuality = "medium";
 	context.drawImage(image, 0, 0, width, height);
-	return {
-		uri: URL.createObjectURL(await canvas.convertToBlob(encoding)),
-		width,
-		height,
-	};
+	const blob = await canvas.convertToBlob(encoding);
+	// Frees the pixels now, and not at some later garbage collection.
+	canvas.width = 0;
+	image.removeAttribute("src");
+	return { uri: URL.createObjectURL(blob), width, height };
 }

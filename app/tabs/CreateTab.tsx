@@ -60,10 +60,7 @@ function Edit({ code, navigation, onEnd }: EditProps): ReactElement {
 
 const BLANK = blankDraft();
 
-export function CreateTab({
-	navigation,
-	route,
-}: TabProps<"create">): ReactElement {
+function Creator({ navigation, route }: TabProps<"create">): ReactElement {
 	const form = useCodeDraft(BLANK);
 	const [edit, setEdit] = useState<{
 		code: GeneratedCode;
@@ -90,18 +87,22 @@ export function CreateTab({
 		navigation.navigate("code", { id });
 	}
 
+	return edit ? (
+		<Edit
+			key={edit.turn}
+			code={edit.code}
+			navigation={navigation}
+			onEnd={endEdit}
+		/>
+	) : (
+		<CodeEditor form={form} onSave={save} />
+	);
+}
+
+export function CreateTab(props: TabProps<"create">): ReactElement {
 	return (
 		<Screen>
-			{edit ? (
-				<Edit
-					key={edit.turn}
-					code={edit.code}
-					navigation={navigation}
-					onEnd={endEdit}
-				/>
-			) : (
-				<CodeEditor form={form} onSave={save} />
-			)}
+			<Creator {...props} />
 		</Screen>
 	);
 }

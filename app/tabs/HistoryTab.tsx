@@ -157,10 +157,8 @@ export function HistoryTab({ navigation }: TabProps<"history">): ReactElement {
 						key={segment}
 						records={rows}
 						extraData={selection}
-						// Keyed, so that a recycled row never shows another's open swipe.
 						draw={(record) => (
 							<HistoryRow
-								key={record.id}
 								record={record}
 								selected={selection?.has(record.id)}
 								onPress={press}

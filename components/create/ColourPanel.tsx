@@ -23,7 +23,7 @@ export function ColourPanel({ colour, onChange }: Props): ReactElement {
 	useEffect(() => {
 		if (colour === dragged.current) return;
 		dragged.current = null;
-		picker.current?.setColor(colour);
+		picker.current?.setColor(colour, 0);
 	}, [colour]);
 
 	function pick({ hex }: { hex: string }): void {

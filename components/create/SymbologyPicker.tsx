@@ -1,4 +1,10 @@
-import { type ReactElement, type ReactNode, useState } from "react";
+import {
+	memo,
+	type ReactElement,
+	type ReactNode,
+	type Ref,
+	useState,
+} from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -14,25 +20,75 @@ import { Words } from "@/components/ui/Words";
 import type { DraftActions } from "@/hooks/useCodeDraft";
 import { useLatest } from "@/hooks/useLatest";
 
-type Props = {
+type Shared = {
+	ref: Ref<View>;
 	formats: readonly Format[];
 	chosen: Format;
-	misfits: Assessment["misfits"];
 	/** About the chosen format, where no one field is the cause. */
 	message?: MessageProps;
 	footnote?: ReactNode;
-	actions: DraftActions;
 };
 
-export function SymbologyPicker({
+type ChipsProps = Shared & {
+	/** The formats that do not fit, as one string, which most keystrokes leave the same. */
+	off: string;
+	onChoose(format: Format): void;
+};
+
+const Chips = memo(function Chips({
+	ref,
 	formats,
 	chosen,
-	misfits,
+	off,
 	message,
 	footnote,
-	actions,
-}: Props): ReactElement {
+	onChoose,
+}: ChipsProps): ReactElement {
 	const { t } = useTranslation();
+	const unavailable = off.split(" ");
+	return (
+		<View ref={ref} collapsable={false}>
+			<Words kind="label">{t("create.format")}</Words>
+			<View
+				role="radiogroup"
+				aria-label={t("create.format")}
+				style={styles.chips}
+			>
+				{formats.map((format) => (
+					<Pill
+						key={format}
+						value={format}
+						label={symbologies[format].label}
+						hint={t(`format.${format}`)}
+						testID={`format-${format}`}
+						chosen={format === chosen}
+						unavailable={format !== chosen && unavailable.includes(format)}
+						onChoose={onChoose}
+					/>
+				))}
+			</View>
+			<View style={styles.room}>
+				<Announced>
+					<Message
+						{...(message ?? { kind: "note", text: t(`format.${chosen}`) })}
+						calm={false}
+					/>
+				</Announced>
+				{!message && footnote}
+			</View>
+		</View>
+	);
+});
+
+type Props = Shared & { misfits: Assessment["misfits"]; actions: DraftActions };
+
+/** Pressing a format that does not fit says why, and leaves the choice alone. */
+export function SymbologyPicker({
+	misfits,
+	message,
+	actions,
+	...shared
+}: Props): ReactElement {
 	const [asked, setAsked] = useState<Format | null>(null);
 	const choose = useLatest((format: Format): void => {
 		const fits = !misfits[format];
@@ -40,46 +96,24 @@ export function SymbologyPicker({
 		if (fits) actions.changeEntry({ format });
 	});
 
-	const format = asked !== chosen && asked;
+	const format = asked !== shared.chosen && asked;
 	const reason = format && misfits[format];
-	const shown = reason
-		? noticeMessage("note", reason, (notice) => {
-				actions.changeEntry({ format });
-				actions.applyFix(notice);
-			})
-		: message;
+	const why =
+		reason &&
+		noticeMessage("note", reason, (notice) => {
+			actions.changeEntry({ format });
+			actions.applyFix(notice);
+		});
 
+	// The chosen format's own problem comes first: it is what stops Save.
+	const shown = message?.kind === "problem" || !why ? message : why;
 	return (
-		<View>
-			<Words kind="label">{t("create.format")}</Words>
-			<View
-				role="radiogroup"
-				aria-label={t("create.format")}
-				style={styles.chips}
-			>
-				{formats.map((each) => (
-					<Pill
-						key={each}
-						value={each}
-						label={symbologies[each].label}
-						hint={t(`format.${each}`)}
-						testID={`format-${each}`}
-						chosen={each === chosen}
-						unavailable={each !== chosen && each in misfits}
-						onChoose={choose}
-					/>
-				))}
-			</View>
-			<View style={styles.room}>
-				<Announced>
-					<Message
-						{...(shown ?? { kind: "note", text: t(`format.${chosen}`) })}
-						calm={false}
-					/>
-				</Announced>
-				{!shown && footnote}
-			</View>
-		</View>
+		<Chips
+			{...shared}
+			off={Object.keys(misfits).join(" ")}
+			message={shown}
+			onChoose={choose}
+		/>
 	);
 }
 

@@ -1,6 +1,14 @@
-import { memo, type ReactElement, useState } from "react";
+import {
+	memo,
+	type ReactElement,
+	useLayoutEffect,
+	useRef,
+	useState,
+} from "react";
 import { useTranslation } from "react-i18next";
-import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
+import Swipeable, {
+	type SwipeableMethods,
+} from "react-native-gesture-handler/ReanimatedSwipeable";
 import { StyleSheet } from "react-native-unistyles";
 import { contents } from "@/codes/content";
 import { symbologies } from "@/codes/symbologies";
@@ -25,7 +33,17 @@ export const HistoryRow = memo(function HistoryRow({
 	onDelete,
 }: Props): ReactElement {
 	const { t } = useTranslation();
-	const [swiped, setSwiped] = useState(false);
+	const swipeable = useRef<SwipeableMethods>(null);
+	const [swipedId, setSwipedId] = useState<string | null>(null);
+	const swiped = swipedId === record.id && selected === undefined;
+
+	// The list reuses this row for other records, which must not inherit an open swipe.
+	useLayoutEffect(() => {
+		if (swipedId === null || swiped) return;
+		swipeable.current?.reset();
+		setSwipedId(null);
+	}, [swipedId, swiped]);
+
 	const row = {
 		title: nameOf(record),
 		createdAt: record.createdAt,
@@ -46,9 +64,10 @@ export const HistoryRow = memo(function HistoryRow({
 	}
 	return (
 		<Swipeable
+			ref={swipeable}
 			overshootRight={false}
-			onSwipeableOpenStartDrag={() => setSwiped(true)}
-			onSwipeableClose={() => setSwiped(false)}
+			onSwipeableOpenStartDrag={() => setSwipedId(record.id)}
+			onSwipeableClose={() => setSwipedId(null)}
 			renderRightActions={() => (
 				// Out of reach of keyboards and screen readers while it is covered.
 				<Tap

@@ -1,7 +1,9 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { View, type ViewProps } from "react-native";
 
 /** Android and browsers read out changes in here. Left collapsable, Android would drop it. */
-export function Announced(props: ViewProps): ReactElement {
+export const Announced = memo(function Announced(
+	props: ViewProps,
+): ReactElement {
 	return <View {...props} aria-live="polite" collapsable={false} />;
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { type IconName, icons } from "@/constants/icons";
 import { theme } from "@/constants/theme";
 
@@ -9,7 +9,7 @@ type Props = {
 	filled?: boolean;
 };
 
-export function Icon({
+export const Icon = memo(function Icon({
 	name,
 	size = 24,
 	colour = theme.colour.text,
@@ -24,4 +24,4 @@ export function Icon({
 			aria-hidden
 		/>
 	);
-}
+});

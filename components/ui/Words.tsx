@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { Text, type TextProps } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
@@ -9,14 +9,14 @@ type Props = TextProps & {
 	tone?: Tone;
 };
 
-export function Words({
+export const Words = memo(function Words({
 	kind = "body",
 	tone = "text",
 	style,
 	...rest
 }: Props): ReactElement {
 	return <Text {...rest} style={[styles[kind], styles[tone], style]} />;
-}
+});
 
 const styles = StyleSheet.create(({ font, colour }) => ({
 	title: { fontFamily: font.bold, fontSize: 24, lineHeight: 28 },
