@@ -68,7 +68,7 @@ export function withFix(draft: Draft, { field, fix }: Notice): Draft {
 }
 
 /** Named after what the code scans as, so Wi-Fi text typed as Text hides its password too. */
-export const defaultLabel = (value: string): string =>
+const defaultLabel = (value: string): string =>
 	headline(titleOf(readContent(value.trimStart())), MAX_TITLE_LENGTH);
 
 /** The form as it stood when the code was saved. A default label follows the content. */

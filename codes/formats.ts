@@ -18,8 +18,6 @@ export type Format = (typeof FORMATS)[number];
 
 export const RETAIL_FORMATS = ["EAN_13", "EAN_8", "UPC_A", "UPC_E"] as const;
 
-export type RetailFormat = (typeof RETAIL_FORMATS)[number];
-
 export const EC_LEVELS = ["L", "M", "Q", "H"] as const;
 
 export type EcLevel = (typeof EC_LEVELS)[number];

@@ -180,14 +180,32 @@ test("start-up and a QR code load none of the large libraries", async ({
 }) => {
 	await app.fill("text", { text: "light" });
 	await expect(app.id("preview")).toBeVisible();
+	// One name from the code of each: bwip-js, Skia, the second decoder, OCR and the PDF writer.
+	const marks = [
+		"bwipp.",
+		"MakeImageFromEncoded",
+		"foundPatternCross",
+		"workerBlobURL",
+		"PDFObjectParsingError",
+	];
 	const loaded = () =>
-		app.page.evaluate(() =>
-			performance
+		app.page.evaluate(async (names) => {
+			const urls = performance
 				.getEntriesByType("resource")
-				.map(({ name }) => name)
-				.join(" "),
-		);
-	expect(await loaded()).not.toMatch(/barcode-|Skia|secondDecoder|engines/);
+				.map(({ name }) => name);
+			const scripts = await Promise.all(
+				urls
+					.filter((url) => url.endsWith(".js"))
+					.map(async (url) => (await fetch(url)).text()),
+			);
+			return [
+				...urls.filter((url) => url.includes("/engines/")),
+				...names.filter((name) =>
+					scripts.some((script) => script.includes(name)),
+				),
+			];
+		}, marks);
+	expect(await loaded()).toEqual([]);
 	await app.tap("format-AZTEC");
-	await expect.poll(loaded).toMatch(/barcode-/);
+	await expect.poll(loaded).toEqual(["bwipp."]);
 });

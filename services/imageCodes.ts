@@ -3,7 +3,7 @@ import { CAMERA_TYPES, type Sighting, toSighting } from "@/codes/sighting";
 import type { Shot } from "@/types";
 import { failingAs } from "@/utils/failure";
 import { files } from "./files";
-import { startSkia } from "./skia";
+import { decodePicture } from "./secondDecoder";
 import { system } from "./system";
 import { upright } from "./upright";
 
@@ -24,11 +24,5 @@ export async function findCode({
 	const picture = await failingAs("unreadable", () =>
 		upright(uri, { side: DECODE_SIDE, quality: 0.95, opaque }),
 	);
-	try {
-		await startSkia();
-		const { decodePicture } = await import("./secondDecoder");
-		return await decodePicture(picture);
-	} finally {
-		await files.discard(picture.uri);
-	}
+	return decodePicture(picture).finally(() => files.discard(picture.uri));
 }

@@ -1,6 +1,4 @@
-import TextRecognition, {
-	type TextLine,
-} from "@react-native-ml-kit/text-recognition";
+import type { TextLine } from "@react-native-ml-kit/text-recognition";
 import type { Recognise } from "./shapes";
 
 /** From the line's own left edge where known: a tilted line's frame is taller than its text. */
@@ -12,6 +10,9 @@ function heightOf({ cornerPoints, frame }: TextLine): number {
 
 /** Wants an upright JPEG at a file:// address. */
 export const recognise: Recognise = async (uri) => {
+	const { default: TextRecognition } = await import(
+		"@react-native-ml-kit/text-recognition"
+	);
 	const { blocks } = await TextRecognition.recognize(uri).catch(
 		(error: { code?: string }) => {
 			// This is how iOS answers a page without text. Android gives no blocks.

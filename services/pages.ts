@@ -3,7 +3,7 @@ import type { Corners, PageDraft, PageFilter, Picture, Shot } from "@/types";
 import { failingAs } from "@/utils/failure";
 import { isFullFrame } from "@/utils/geometry";
 import { files } from "./files";
-import { startSkia } from "./skia";
+import { loadRaster } from "./skia";
 import { upright } from "./upright";
 
 /** Larger than a page, so that one cropped out of the picture keeps its detail. */
@@ -35,8 +35,7 @@ export async function makePage(
 		);
 		return { uri, width, height, corners, filter };
 	}
-	await startSkia();
-	const { flattenPage } = await import("./raster");
+	const { flattenPage } = await loadRaster();
 	const { jpeg, ...size } = flattenPage(
 		await files.read(source.uri),
 		corners,

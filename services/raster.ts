@@ -1,4 +1,4 @@
-/** Offscreen pixel work on Skia. Import it only after `startSkia`. */
+/** Offscreen pixel work on Skia. Reach it through `loadRaster`, never by import. */
 import {
 	AlphaType,
 	ColorType,

@@ -1,18 +1,21 @@
-/** Reads a picture without the platform's decoder. Import it only after `startSkia`. */
-import { decodeImage } from "@/codes/decode";
 import type { Sighting } from "@/codes/sighting";
 import type { Picture } from "@/types";
 import { files } from "./files";
-import { greyImage } from "./raster";
+import { loadRaster } from "./skia";
 
 /** Cheapest first: most codes read at this size, and large photographs read better. */
 const QUICK_SIDE = 800;
 
+/** Reads a picture without the platform's decoder. */
 export async function decodePicture({
 	uri,
 	width,
 	height,
 }: Picture): Promise<Sighting | null> {
+	const [{ greyImage }, { decodeImage }] = await Promise.all([
+		loadRaster(),
+		import("@/codes/decode"),
+	]);
 	const bytes = await files.read(uri);
 	const side = Math.max(width, height);
 	// Small pictures are also tried enlarged, for modules a pixel wide.

@@ -5,7 +5,7 @@ import type { Figure } from "@/codes/figure";
 import type { FileKind } from "@/constants/fileKinds";
 import type { Picture, Recognition } from "@/types";
 
-export type Append = (chunk: Uint8Array) => void;
+type Append = (chunk: Uint8Array) => void;
 
 export type Files = {
 	/** Copies a temporary file into the image folder. */
@@ -41,13 +41,16 @@ export type RenderPng = (
 	stage: (job: PngJob) => Promise<View>,
 ) => Promise<string>;
 
-export type UprightOptions = { side: number; quality: number; opaque: boolean };
+type UprightOptions = { side: number; quality: number; opaque: boolean };
 
 /** A temporary copy that is upright, no longer than `side`, and without metadata. */
 export type Upright = (
 	uri: string,
 	options: UprightOptions,
 ) => Promise<Picture & { opaque: boolean }>;
+
+/** Loads Skia, on first use. */
+export type LoadRaster = () => Promise<typeof import("./raster")>;
 
 export type Recognise = (uri: string) => Promise<Recognition>;
 

@@ -1,2 +1,3 @@
-/** Readies Skia. Call it before importing anything that uses it. Phones have it built in. */
-export async function startSkia(): Promise<void> {}
+import type { LoadRaster } from "./shapes";
+
+export const loadRaster: LoadRaster = () => import("./raster");

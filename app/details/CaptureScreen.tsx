@@ -31,8 +31,11 @@ export function CaptureScreen({
 	const title = (): string =>
 		t("documents.defaultTitle", {
 			time: new Intl.DateTimeFormat(i18n.language, {
-				dateStyle: "medium",
-				timeStyle: "short",
+				year: "numeric",
+				month: "short",
+				day: "numeric",
+				hour: "numeric",
+				minute: "2-digit",
 			}).format(new Date()),
 		});
 

@@ -6,7 +6,7 @@ import type { Texts } from "@/i18n/en";
 
 export type FieldValue = string | boolean | string[];
 export type Fields = Record<string, FieldValue>;
-export type FieldLabel = keyof Texts["field"];
+type FieldLabel = keyof Texts["field"];
 
 /** Decides a text field's keyboard, capitalisation and autocorrect. */
 export type InputKind =

@@ -5,7 +5,7 @@ import { launchOptions } from "./browser";
 import { embedded, picture, writeVideo } from "./pictures";
 
 /** What a user does, by test ID. */
-export class App {
+class App {
 	constructor(readonly page: Page) {}
 
 	/** Screens that are not in front stay in the page, hidden. */
