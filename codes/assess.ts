@@ -25,6 +25,9 @@ export type Assessment = {
 	usage?: { bytes: number; limit: number };
 };
 
+/** Beyond this, bars are too fine to read from a phone's screen or a small label. */
+const WIDE_LENGTH = 32;
+
 /** Each piece of typed text, with its field and row. */
 const typedTexts = (
 	content: Content,
@@ -46,7 +49,8 @@ function withProductFix(
 ): Notice {
 	const isbn = isbnProblem(text);
 	if (isbn) return isbn;
-	if (problem.fix) return problem;
+	// Digits that start as an ISBN does are one that is not yet finished.
+	if (problem.fix || (/^97[89]/.test(text) && text.length < 12)) return problem;
 	const others = [...verdicts].flatMap(([format, verdict]) =>
 		verdict.problem ||
 		verdict.warning ||
@@ -118,6 +122,8 @@ export function assess(draft: Draft): Assessment {
 		result.warnings = content.warnings?.(fields) ?? [];
 		result.notes = content.notes?.(fields) ?? [];
 		if (warning) result.warnings.push({ ...warning, field });
+		if (shape === "linear" && value.length > WIDE_LENGTH)
+			result.notes.push({ key: "wide", field });
 		if (note) result.notes.push({ ...note, field });
 	}
 	return result;

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { type TextInput, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -38,6 +38,8 @@ export function ContentFields({
 	onChange,
 }: Props): ReactElement {
 	const { t } = useTranslation();
+	/** The list that last gained a row, which takes the focus as it appears. */
+	const [grown, setGrown] = useState<string>();
 
 	function draw({
 		name,
@@ -81,7 +83,8 @@ export function ContentFields({
 		const isList = Array.isArray(value);
 		const rows = isList && value.length === 0 ? [""] : [value].flat();
 		// A list's rows carry no fix. Of the others, only these can.
-		const mayFix = specs.length === 1 || (input === "phone" && !isList);
+		const mayFix =
+			specs.length === 1 || (!isList && (input === "phone" || input === "url"));
 		return (
 			<>
 				{rows.map((text, row) => (
@@ -94,6 +97,7 @@ export function ContentFields({
 						input={input}
 						value={text}
 						placeholder={example}
+						autoFocus={grown === name && row > 0}
 						message={messageFor?.(name, row)}
 						room={mayFix ? ROOM_FOR_FIX : undefined}
 						footnote={specs.length === 1 && footnote}
@@ -127,7 +131,10 @@ export function ContentFields({
 					<Tap
 						testID={`add-${name}`}
 						aria-label={t("common.addRow", { label: label.toLowerCase() })}
-						onPress={() => onChange(name, [...rows, ""])}
+						onPress={() => {
+							setGrown(name);
+							onChange(name, [...rows, ""]);
+						}}
 						style={styles.add}
 					>
 						<Icon name="Plus" size={16} />

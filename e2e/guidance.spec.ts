@@ -6,6 +6,14 @@ const long = "x".repeat(2400);
 /** What is typed, what is said, and what the code holds after the fix, if there is one. */
 const GUIDANCE = [
 	[
+		"url",
+		{ url: "https://example.comhttps://example.com/a" },
+		"QR",
+		"problem",
+		"second link",
+		"https://example.com/a",
+	],
+	[
 		"product",
 		{ digits: "4006381333932" },
 		"EAN_13",

@@ -159,11 +159,14 @@ export const en = {
 		mergedPair: "Full ASCII scanners read “{{pair}}” as one other character.",
 		codabarShort:
 			"Codabar needs at least 2 characters between its start and stop letters.",
+		wide: "A long code: print it wide, or choose a 2D format.",
 		guardsAdded: "A is added as the start or stop letter.",
 		linkScheme: "A link starts with http:// or https://, not “{{scheme}}:”.",
 		linkHost: "A link needs a valid host, such as example.com.",
+		linkTwice: "A second link starts inside this one.",
 		linkIsEmail: "With “@” this is an e-mail address, not a link.",
 		schemeAdded: "https:// is added in front.",
+		edgeSpace: "It starts or ends with a space, which counts.",
 		ssidLength:
 			"A network name has 32 characters at most. This has {{length, number}}.",
 		ssidBytes:
@@ -188,9 +191,10 @@ export const en = {
 		digit: "Use {{digit}}",
 		format: "Use {{label}}",
 		level: "Use level {{level}}",
-		isbn: "Make it EAN-13",
-		itf14: "Make it ITF-14",
+		isbn: "Use EAN-13",
+		itf14: "Use ITF-14",
 		capitals: "Use capitals",
+		lastLink: "Keep the last",
 		dropZero: "Remove (0)",
 		colours: "Fix colours",
 	},

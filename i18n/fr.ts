@@ -163,12 +163,15 @@ export const fr: Texts = {
 			"Les lecteurs Full ASCII lisent « {{pair}} » comme un seul caractère.",
 		codabarShort:
 			"Codabar demande au moins 2 caractères entre ses lettres de début et de fin.",
+		wide: "Code long : imprimez-le large, ou choisissez un format 2D.",
 		guardsAdded: "Un A est ajouté en début ou en fin.",
 		linkScheme:
 			"Un lien commence par http:// ou https://, et non par « {{scheme}}: ».",
 		linkHost: "Un lien demande un hôte valide, comme example.com.",
+		linkTwice: "Un second lien commence dans celui-ci.",
 		linkIsEmail: "Avec « @ », c’est une adresse e-mail et non un lien.",
 		schemeAdded: "https:// est ajouté devant.",
+		edgeSpace: "Une espace au début ou à la fin compte aussi.",
 		ssidLength:
 			"Un nom de réseau a 32 caractères au plus. Il y en a {{length, number}}.",
 		ssidBytes:
@@ -197,6 +200,7 @@ export const fr: Texts = {
 		isbn: "Convertir en EAN-13",
 		itf14: "Compléter en ITF-14",
 		capitals: "Mettre en majuscules",
+		lastLink: "Garder le dernier",
 		dropZero: "Retirer (0)",
 		colours: "Corriger",
 	},

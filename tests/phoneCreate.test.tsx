@@ -102,6 +102,16 @@ test("Save to Photos asks to add only, and offers Share if refused", async () =>
 	expect(mediaLibrary.Asset.create).toHaveBeenCalledTimes(1);
 });
 
+test("a double tap that lands on another control presses only the first", async () => {
+	const touch = { nativeEvent: { pageX: 100, pageY: 300 } };
+	const [first, second] = [await find("type-wifi"), await find("type-sms")];
+	await act(async () => {
+		fireEvent.press(first, touch);
+		fireEvent.press(second, touch);
+	});
+	expect(await find("type-wifi")).toBeChecked();
+});
+
 test("a failed write keeps the code on screen to share", async () => {
 	await fillWifi();
 	disk.failAt = disk.changes;

@@ -46,6 +46,12 @@ test.each([
 	["sms", { number: "+33 6 39 98 00 01" }, "SMSTO:+33639980001:"],
 	["email", { to: " a+b&c@example.com " }, "mailto:a+b%26c@example.com"],
 	["product", { digits: "978-1 999-99123-4" }, "9781999991234"],
+	["product", { digits: "ISBN-13: 978-0-306-40615-7" }, "9780306406157"],
+	[
+		"url",
+		{ url: "example.com/go?to=https://example.org" },
+		"https://example.com/go?to=https://example.org",
+	],
 	["text", { text: "1234" }, "A1234A", "CODABAR"],
 	["text", { text: "B1234" }, "B1234A", "CODABAR"],
 ])("%s %j becomes %s", (...[type, fields, value, format]) =>
@@ -56,6 +62,9 @@ test.each([
 	["url", { url: "example" }, "host"],
 	["url", { url: "https:/example.com" }, "host"],
 	["url", { url: "https://example.com/a b" }, "space"],
+	["url", { url: "https://https://example.com" }, "second link"],
+	["url", { url: "example.comhttps://example.com" }, "second link"],
+	["url", { url: "xhttp:example.com" }, "xhttp"],
 	["url", { url: "ftp://example.com" }, "ftp"],
 	["url", { url: "ada@example.com" }, "e-mail"],
 	["email", { to: "a@example.com, b@example.com" }, "one address"],
@@ -95,6 +104,19 @@ test.each([
 		encoding: { format: newFormat, value },
 		warnings: [],
 	});
+});
+
+test("what cannot be seen is noted, and an unfinished ISBN is left alone", () => {
+	const notes = (...draft) => assess(draftWith(...draft)).notes;
+	expect(notes("wifi", { ssid: "Guest", password: "latte123 " })).toEqual([
+		{ key: "edgeSpace", field: "password" },
+	]);
+	expect(notes("text", { text: "A".repeat(40) }, "CODE_128")).toEqual([
+		{ key: "wide", field: "text" },
+	]);
+	expect(
+		assess(draftWith("product", { digits: "97803064061" })).problems[0].fix,
+	).toBeUndefined();
 });
 
 test("only formats that fit are on, and all are while the form is blank", () => {

@@ -6,7 +6,9 @@ import { type Content, checked, REQUIRED } from "./shape";
 const SEARCH_HOST = "duckduckgo.com";
 
 const withoutSeparators = (typed: string): string =>
-	typed.replace(/[\s\-\u200b-\u2015\u202a-\u202e\u2212]/g, "");
+	typed
+		.replace(/^\s*ISBN(-1[03](?=[:\s]))?:?/i, "")
+		.replace(/[\s\-\u200b-\u2015\u202a-\u202e\u2212]/g, "");
 
 export const product: Content<{ digits: string }> = {
 	icon: "Barcode",

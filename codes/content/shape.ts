@@ -59,7 +59,7 @@ export type Content<F extends Fields = Fields> = {
 	/** Without it, one line for each field that is filled in. */
 	lines?(fields: F): Line[];
 	warnings?(fields: F): Notice[];
-	/** What the writer adds to what was typed. */
+	/** What the code holds that the form does not make plain. */
 	notes?(fields: F): Notice[];
 	offer?(fields: F, raw: string): Offer | null;
 };

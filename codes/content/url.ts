@@ -16,6 +16,14 @@ export function completeLink(typed: string): string {
 export const checkLink: Check = (typed) => {
 	const link = typed.trim();
 	if (link === "") return REQUIRED;
+	// A link pasted after another's start would open a host named "https".
+	const pasted = /^(?:https?:\/\/)?[^/?#]*?(https?:\/\/.*)$/i.exec(link)?.[1];
+	if (pasted && pasted !== link) {
+		return {
+			key: "linkTwice",
+			fix: { key: "lastLink", change: { text: pasted } },
+		};
+	}
 	const scheme = schemeOf(link);
 	if (scheme && !/^https?$/i.test(scheme)) {
 		return { key: "linkScheme", values: { scheme: scheme.slice(0, 20) } };

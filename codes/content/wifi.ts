@@ -103,6 +103,11 @@ export const wifi: Content<Wifi> = {
 		}
 		return warnings;
 	},
+	// Nothing is trimmed, and a space at either end cannot be seen.
+	notes: (fields) =>
+		(["ssid", "password"] as const)
+			.filter((field) => fields[field] !== fields[field].trim())
+			.map((field): Notice => ({ key: "edgeSpace", field })),
 	offer: ({ password }) =>
 		password ? { kind: "copyPassword", password } : null,
 };

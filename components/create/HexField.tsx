@@ -20,9 +20,11 @@ export function HexField({
 }: Props): ReactElement {
 	const { t } = useTranslation();
 	// What was typed stands until the colour is changed some other way.
-	const [typed, setTyped] = useState<{ text: string; colour: string } | null>(
-		null,
-	);
+	const [typed, setTyped] = useState<{
+		text: string;
+		colour: string;
+		before: string;
+	} | null>(null);
 	if (typed && typed.colour !== colour) setTyped(null);
 	const text = typed?.text ?? colour;
 	const isValid = parseHex(text) !== null;
@@ -44,9 +46,11 @@ export function HexField({
 							}
 				}
 				onChange={(next) => {
-					const parsed = parseHex(next);
-					setTyped({ text: next, colour: parsed ?? colour });
-					if (parsed) onChange(parsed);
+					// "#1a73e" passes through "#1a7", a colour that was never meant.
+					const before = typed?.before ?? colour;
+					const meant = parseHex(next) ?? before;
+					setTyped({ text: next, colour: meant, before });
+					onChange(meant);
 				}}
 				onBlur={() => isValid && setTyped(null)}
 				leading={<View style={[styles.dot, { backgroundColor: colour }]} />}

@@ -44,6 +44,8 @@ export function Message({ kind, text, calm, fix }: MessageProps): ReactElement {
 			</Words>
 			{fix && (
 				<Tap
+					// One fix can lead to another, which is then a new control.
+					key={fix.label}
 					testID="fix"
 					aria-label={fix.label}
 					onPress={fix.onPress}
@@ -67,9 +69,9 @@ const styles = StyleSheet.create(({ colour, space, radius, font }) => ({
 	},
 	text: { flex: 1 },
 	fix: {
-		maxWidth: 104,
+		maxWidth: 108,
 		justifyContent: "center",
-		paddingHorizontal: 12,
+		paddingHorizontal: 10,
 		borderRadius: radius,
 		borderWidth: 1,
 		borderColor: colour.accent,

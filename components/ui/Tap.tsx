@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode, Ref } from "react";
+import { type ReactElement, type ReactNode, type Ref, useId } from "react";
 import {
 	Platform,
 	Pressable,
@@ -8,6 +8,7 @@ import {
 	type ViewStyle,
 } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { isStrayTap } from "./doubleTap";
 
 export type TapProps = Omit<
 	PressableProps,
@@ -33,6 +34,7 @@ export function Tap({
 	onPress,
 	...rest
 }: TapProps): ReactElement {
+	const control = useId();
 	// react-native-web overwrites aria-disabled, and gives Space to buttons alone.
 	const platformProps =
 		Platform.OS === "web"
@@ -50,7 +52,7 @@ export function Tap({
 			{...rest}
 			{...platformProps}
 			role={role}
-			onPress={onPress}
+			onPress={(event) => isStrayTap(control, event) || onPress?.()}
 			style={({ pressed }) => [styles.target, style, pressed && pressedStyle]}
 		/>
 	);

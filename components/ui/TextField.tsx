@@ -32,7 +32,7 @@ const KEYBOARDS: Record<InputKind, TextInputProps> = {
 
 type Props = Pick<
 	TextInputProps,
-	"placeholder" | "onBlur" | "onSubmitEditing" | "testID"
+	"autoFocus" | "placeholder" | "onBlur" | "onSubmitEditing" | "testID"
 > & {
 	ref?: Ref<TextInput>;
 	label: string;
