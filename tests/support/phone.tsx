@@ -80,7 +80,9 @@ export function paint(testId) {
 	);
 	const { width, height } = StyleSheet.flatten(image.props.style);
 	const natives = (name) =>
-		view.findAll((node) => node.type === name).map((node) => node.props);
+		view
+			.findAll((node) => String(node.type).startsWith(name))
+			.map((node) => node.props);
 	const [{ vbWidth, vbHeight, bbWidth }] = natives("RNSVGSvgView");
 	expect(bbWidth).toBe("100%");
 	const colour = ({ fill }) =>
