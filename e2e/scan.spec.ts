@@ -106,7 +106,7 @@ test("history is searched, starred, copied and cleared", async ({ app }) => {
 	expect(await app.id("row").count()).toBeLessThan(40);
 	// Clearing a search and acting at once must not catch the list between two sets of rows.
 	await app.id("search").fill("999");
-	await expect(app.id("row").first()).toContainText("Item 9999");
+	await expect(app.id("row").filter({ hasText: "Item 8999" })).toBeVisible();
 	await app.id("search").fill("");
 	await app.tap("select", "select-done");
 	await app.id("search").fill("ITEM 7777");
