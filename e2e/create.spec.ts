@@ -147,6 +147,9 @@ test("a code is made and mended by keyboard alone", async ({ app }) => {
 		}
 		throw new Error(`${testId} is out of the keyboard's reach`);
 	}
+	await tabTo("type-wifi");
+	await keyboard.press("Enter");
+	await expect(app.id("type-wifi")).toBeChecked();
 	await tabTo("type-product");
 	await keyboard.press("Space");
 	await tabTo("field-digits");

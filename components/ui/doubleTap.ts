@@ -13,7 +13,8 @@ export function isStrayTap(
 	control: string,
 	event: GestureResponderEvent | undefined,
 ): boolean {
-	if (!event) return false;
+	// A key press has no place, and in a browser it comes as a bare DOM event.
+	if (!event?.nativeEvent) return false;
 	const {
 		pageX: x,
 		pageY: y,
