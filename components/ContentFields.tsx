@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useState } from "react";
+import { Fragment, type ReactElement, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { type TextInput, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -148,13 +148,13 @@ export function ContentFields({
 	}
 
 	return (
-		<View>
+		<>
 			{specs
 				.filter((spec) => spec.shownWhen?.(values) ?? true)
 				.map((spec) => (
-					<View key={spec.name}>{draw(spec)}</View>
+					<Fragment key={spec.name}>{draw(spec)}</Fragment>
 				))}
-		</View>
+		</>
 	);
 }
 

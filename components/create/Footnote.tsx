@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native-unistyles";
 import type { Assessment } from "@/codes/assess";
 import { Words } from "@/components/ui/Words";
@@ -10,7 +10,6 @@ type Props = { assessment: Assessment };
 export function Footnote({
 	assessment: { encoding, addedDigit, usage },
 }: Props): ReactElement | null {
-	const { t } = useTranslation();
 	if (encoding && addedDigit) {
 		return (
 			<Words

@@ -41,28 +41,31 @@ export function ListHeader<S extends keyof Texts["segment"]>({
 				labelOf={(each) => t(`segment.${each as keyof Texts["segment"]}`)}
 				onChoose={onSegment}
 			/>
-			<TextField
-				testID="search"
-				bare
-				label={t("common.search")}
-				placeholder={t("common.search")}
-				input="exact"
-				limit={MAX_QUERY}
-				room={theme.space.s}
-				value={query}
-				onChange={onQuery}
-				leading={
-					<View style={styles.glass}>
-						<Icon name="Search" size={18} colour={theme.colour.hint} />
-					</View>
-				}
-				trailing={filter}
-			/>
+			<View style={styles.search}>
+				<TextField
+					testID="search"
+					bare
+					label={t("common.search")}
+					placeholder={t("common.search")}
+					input="exact"
+					limit={MAX_QUERY}
+					room={theme.space.s}
+					value={query}
+					onChange={onQuery}
+					leading={
+						<View style={styles.glass}>
+							<Icon name="Search" size={18} colour={theme.colour.hint} />
+						</View>
+					}
+					trailing={filter}
+				/>
+			</View>
 		</View>
 	);
 }
 
 const styles = StyleSheet.create(({ space }) => ({
-	header: { gap: space.s, paddingHorizontal: space.l },
+	header: { paddingHorizontal: space.l },
+	search: { marginTop: space.s },
 	glass: { marginLeft: space.m, marginRight: -space.s },
 }));

@@ -94,7 +94,7 @@ export function TextField({
 	}
 
 	return (
-		<View>
+		<>
 			{!bare && (
 				<Words kind="label" aria-hidden style={styles.label}>
 					{label}
@@ -140,7 +140,7 @@ export function TextField({
 				<Announced>{shown && <Message {...shown} />}</Announced>
 				{(!shown || shown.kind === "note") && footnote}
 			</View>
-		</View>
+		</>
 	);
 }
 
